@@ -1,0 +1,1 @@
+export const FACTORY_SETTINGS = { badgeEnabled: true, defaultPostLimit: 140, searchEngine: 'google' };
