@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { memoHref } from '../../hooks/navigation';
+import { useDeletePrompts } from '../../hooks/useDeletePrompts';
+import { useStores } from '../../hooks/useStores';
+import { useVisibleMemos } from '../../hooks/useVisibleMemos';
+import { space } from '../../utils/theme';
+import { ADD_BUTTON_CLEARANCE } from '../common/AddButton';
+import { Placard } from '../common/Placard';
+import { MemoRow } from './MemoRow';
+
+// Left on, FlashList would scroll after a row that moves to its sorted place.
+const NO_ANCHORING = { disabled: true };
+
+const idOf = (memo) => memo.id;
+
+function useRowActions() {
+  const { memos, swipes } = useStores();
+  const { confirmMemo } = useDeletePrompts();
+  return useMemo(() => {
+    async function confirmAndErase(id) {
+      const memo = memos.find(id);
+      if (memo && (await confirmMemo(memo.title))) await memos.erase(id);
+    }
+    async function advanceBySwipe(id) {
+      if (await swipes.advance(id)) swipes.markLearned();
+    }
+    return {
+      open: (id) => router.navigate(memoHref(id)),
+      advance: swipes.advance,
+      delete: confirmAndErase,
+      swipe: (outcome, id) => (outcome === 'advance' ? advanceBySwipe(id) : confirmAndErase(id)),
+    };
+  }, [memos, swipes, confirmMemo]);
+}
+
+export function MemoList({ touchedId }) {
+  const { t } = useTranslation();
+  const { memoList } = useStores();
+  const { visible, filters, hasMemos } = useVisibleMemos();
+  const { finders } = filters;
+  const actions = useRowActions();
+  const list = useRef(null);
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const renderRow = useCallback(
+    ({ item }) => <MemoRow listed={item} finders={finders} touchedId={touchedId} actions={actions} />,
+    [finders, touchedId, actions],
+  );
+
+  function beginScroll() {
+    memoList.fingerDown('scroll');
+    Keyboard.dismiss();
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={visible}
+        renderItem={renderRow}
+        keyExtractor={idOf}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onScrollBeginDrag={beginScroll}
+        onScrollEndDrag={() => memoList.fingerUp('scroll')}
+      />
+      {visible.length === 0 && (
+        <View style={StyleSheet.absoluteFill}>
+          <Placard
+            icon={hasMemos ? 'search' : 'flag-outline'}
+            message={t(hasMemos ? 'list.noMatch' : 'list.empty')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, marginTop: space.xs },
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});
