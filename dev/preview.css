@@ -7,6 +7,18 @@ body * {
   scrollbar-width: none;
 }
 
+/* On a phone a covered screen keeps its layout. The router's web version collapses it instead,
+   whereupon a virtualised list measures its rows as empty and draws them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* The router's web version leaves the other tab underneath, where the Tab key would reach it. */
+[aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 .day-picker {
   box-sizing: border-box;
   max-width: 100%;

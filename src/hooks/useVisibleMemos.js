@@ -19,12 +19,12 @@ function warmUpSearch(memos) {
 
 export function useVisibleMemos() {
   const { memoList, memos } = useStores();
-  const { order, query, state, category } = useStore(memoList);
+  const { order, query, state, category, revealedId } = useStore(memoList);
   const finders = useMemo(() => parseQuery(query), [query]);
   const filters = useMemo(() => ({ state, category, finders }), [state, category, finders]);
   const visible = useMemo(() => filterMemos(order, filters), [order, filters]);
 
   useEffect(() => warmUpSearch(memos.getState().records), [memos]);
 
-  return { visible, filters, hasMemos: order.length > 0 };
+  return { visible, filters, revealedId, hasMemos: order.length > 0 };
 }

@@ -11,7 +11,7 @@ const NO_FILTERS = { query: '', state: null, category: null };
  * is down; rows read their own memo, so they change colour where they are.
  */
 export function createMemoList({ memos, swipes, flags }) {
-  const store = createStore(() => ({ ...NO_FILTERS, order: [], showsHint: false }));
+  const store = createStore(() => ({ ...NO_FILTERS, order: [], showsHint: false, revealedId: null }));
   const fingers = new Set();
   let handover = null;
 
@@ -52,11 +52,12 @@ export function createMemoList({ memos, swipes, flags }) {
       swipes.endUndo();
       endHandover();
     },
-    /** Clears the filters if they would hide a memo that was just written, which would look lost. */
+    /** Brings a new memo into view, clearing filters that hide it: out of sight, it would look lost. */
     reveal(memo) {
       const { query, state, category } = store.getState();
       const shown = filterMemos([memo], { state, category, finders: parseQuery(query) });
       if (shown.length === 0) setFilters(NO_FILTERS);
+      store.setState({ revealedId: memo.id });
     },
   };
 }

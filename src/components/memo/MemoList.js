@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { memoHref } from '../../hooks/navigation';
@@ -40,7 +40,7 @@ function useRowActions() {
 export function MemoList({ touchedId }) {
   const { t } = useTranslation();
   const { memoList } = useStores();
-  const { visible, filters, hasMemos } = useVisibleMemos();
+  const { visible, filters, revealedId, hasMemos } = useVisibleMemos();
   const { finders } = filters;
   const actions = useRowActions();
   const list = useRef(null);
@@ -49,6 +49,14 @@ export function MemoList({ touchedId }) {
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
+
+  const scrollTo = useEffectEvent((id) => {
+    const index = visible.findIndex((memo) => memo.id === id);
+    if (index >= 0) list.current.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (revealedId) scrollTo(revealedId);
+  }, [revealedId]);
 
   const renderRow = useCallback(
     ({ item }) => <MemoRow listed={item} finders={finders} touchedId={touchedId} actions={actions} />,
