@@ -14,8 +14,8 @@ body * {
   visibility: hidden;
 }
 
-/* The router's web version leaves the other tab underneath, where the Tab key would reach it. */
-[aria-hidden='true'][style*='z-index: -1'] {
+/* On web the router keeps the inactive tab mounted at z-index -1, where it can take keyboard focus. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 
