@@ -5,10 +5,12 @@ import { i18n } from '../src/i18n';
 import { controls } from './controls';
 import { Panel } from './Panel';
 import { browserDevice } from './standIns';
+import { suppressFlingAfterDrag } from './suppressFling';
 import './preview.css';
 
 window.preview = controls;
 document.documentElement.lang = i18n.language;
+suppressFlingAfterDrag();
 
 registerRootComponent(function Preview() {
   return (

@@ -121,6 +121,12 @@ test('the list does not reorder under a finger', async ({ app, page }) => {
   await app.expectTitles(['Tyres', 'Pinion', 'Spur']);
 });
 
+test('a single tap on Undo works immediately after a fast swipe', async ({ app }) => {
+  await app.swipeRight('Spur');
+  await app.button('Undo').tap();
+  await app.expectBar('Spur', 'red');
+});
+
 test('Undo restores the memo exactly, and a double tap acts once', async ({ app, page }) => {
   await app.open(Array.from({ length: 10 }, () => aMemo({ state: 'done' })));
   await app.swipeRight('Spur');
