@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { openMemoEditor } from '../../src/store/memoEditor';
 import { createFakePhone, openStorage } from '../support/fakePhone';
 import { advanceTime, startStores } from '../support/startStores';

@@ -35,6 +35,8 @@ function getSnapshot(stores) {
  * 'kill' suspends it for ever and ends the run.
  */
 async function runSteps({ fault, faultIndex }) {
+  // Every run starts at the same time, so that their timestamps are comparable.
+  jest.setSystemTime(new Date('2027-01-15T12:00:00Z'));
   const phone = createFakePhone({ pickedImages: [{ uri: 'image.heic' }] });
   const stores = await startStores(phone);
   const run = {
