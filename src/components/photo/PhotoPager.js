@@ -29,8 +29,7 @@ function Page({ photo, index, isCurrent, width, view, position }) {
       {uri && (
         <Image
           source={uri}
-          accessible
-          accessibilityLabel={photo.caption || t(`tag.${photo.tag}`)}
+          accessibilityLabel=""
           contentFit="contain"
           cachePolicy="memory"
           // Lap times must stay legible at 5×.
@@ -42,8 +41,9 @@ function Page({ photo, index, isCurrent, width, view, position }) {
   );
 }
 
-/** Shows `photos[page]` with its two neighbours ready at the sides. */
+/** Shows `photos[page]`, and mounts the previous and next photos off screen. */
 export function PhotoPager({ photos, page, onPage }) {
+  const { t } = useTranslation();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const { gesture, ...motion } = useZoomPager({
     photo: photos[page],
@@ -52,17 +52,32 @@ export function PhotoPager({ photos, page, onPage }) {
     frame,
     onPage,
   });
-  const near = frame.width > 0 ? [page - 1, page + 1, page].filter((index) => photos[index]) : [];
+  const mountedIndexes = frame.width > 0 ? [page - 1, page + 1, page].filter((index) => photos[index]) : [];
+
+  // Screen readers intercept swipes, so they change the page through accessibility actions.
+  function handleAccessibilityAction({ nativeEvent }) {
+    const targetIndex = nativeEvent.actionName === 'increment' ? page + 1 : page - 1;
+    if (photos[targetIndex]) onPage(targetIndex);
+  }
 
   return (
     <GestureDetector gesture={gesture}>
       <View
         testID="photo-frame"
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={photos[page].caption || t(`tag.${photos[page].tag}`)}
+        aria-valuemin={1}
+        aria-valuemax={photos.length}
+        aria-valuenow={page + 1}
+        aria-valuetext={t('photo.position', { current: page + 1, total: photos.length })}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={handleAccessibilityAction}
         collapsable={false}
         style={styles.frame}
         onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       >
-        {near.map((index) => (
+        {mountedIndexes.map((index) => (
           <Page
             key={photos[index].id}
             photo={photos[index]}
