@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { excerptOf, filterMemos, parseQuery } from '../../src/services/search';
 import { aMemo } from '../support/records';
 
