@@ -12,6 +12,8 @@ export const monthName = (month) => format(`${month}-01`, 'month');
 
 export const fullDay = (day) => format(day, 'full');
 
+export const formatDayWithWeekday = (day) => format(day, 'withWeekday');
+
 /** "Jan 5", with the year when it is not this one. */
 export const shortDay = (day, today) =>
   format(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');

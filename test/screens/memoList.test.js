@@ -41,8 +41,8 @@ describe('with one undecided memo', () => {
     phone = await renderWithMemos([memo]);
   });
 
-  test('the row shows title, first line, category, part number and date', () => {
-    expect(screen.getByTestId('memo-row')).toHaveTextContent(/^SpurClub shopPurchaseMZW-438Jun 15, 2025/);
+  test('the row shows title, first line, category, date and part number', () => {
+    expect(screen.getByTestId('memo-row')).toHaveTextContent(/^SpurClub shopPurchaseJun 15, 2025MZW-438/);
   });
 
   test('a swipe right turns it amber and clears the badge', async () => {

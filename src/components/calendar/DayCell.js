@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/usePalette';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { fullDay } from '../../i18n/dates';
+import { formatDayWithWeekday } from '../../i18n/dates';
 import { corner } from '../../utils/theme';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
@@ -29,11 +29,15 @@ export function DayCell({ day, photos, isToday }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const count = photos.length;
-  const name = [isToday && t('date.today'), fullDay(day), count > 0 && t('photo.count', { count })];
+  const labelParts = [
+    isToday && t('date.today'),
+    formatDayWithWeekday(day),
+    count > 0 && t('photo.count', { count }),
+  ];
   return (
     <Tappable
       testID={`day-${day}`}
-      aria-label={name.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       style={[styles.cell, isToday && styles.today]}
       onPress={() => router.navigate(`/day/${day}`)}
     >

@@ -72,7 +72,7 @@ const useStyles = themedStyles((palette) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: space.sm },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', paddingVertical: 2, borderTopWidth: 1, borderTopColor: palette.hairline },
   column: { flex: 1, textAlign: 'center' },
   outside: { flex: 1 },
 }));

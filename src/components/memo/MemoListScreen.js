@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { newMemoHref } from '../../hooks/navigation';
 import { useStores } from '../../hooks/useStores';
@@ -19,12 +20,12 @@ export function MemoListScreen() {
   const { device, memoList } = useStores();
   const touchedId = useSharedValue(null);
 
-  function touchDown({ nativeEvent }) {
+  function handleTouchStart({ nativeEvent }) {
     memoList.fingerDown('touch');
     if (nativeEvent.touches.length > 1) touchedId.set(null);
   }
 
-  function touchUp({ nativeEvent }) {
+  function handleTouchEnd({ nativeEvent }) {
     if (nativeEvent.touches.length === 0) memoList.fingerUp('touch');
   }
 
@@ -33,8 +34,8 @@ export function MemoListScreen() {
   return (
     <Screen
       isTab
-      onTouchStart={touchDown}
-      onTouchEnd={touchUp}
+      onTouchStart={handleTouchStart}
+      onTouchEnd={handleTouchEnd}
       onTouchCancel={() => memoList.fingerUp('touch')}
     >
       <TopBar isTab title="Pitflag">
@@ -47,11 +48,18 @@ export function MemoListScreen() {
       <MemoSearch />
       <StateFilter />
       <CategoryFilter />
-      <DamageNotice />
-      <DraftNotice />
-      <SwipeHint />
+      <ScrollView style={styles.notices} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <DamageNotice />
+        <DraftNotice />
+        <SwipeHint />
+      </ScrollView>
       <MemoList touchedId={touchedId} />
       <AddButton testID="memo-add" label={t('list.add')} onPress={addMemo} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Without maxHeight, notices at a large text size push the list off the screen.
+  notices: { flexGrow: 0, maxHeight: '36%' },
+});

@@ -37,14 +37,14 @@ function Summary({ record, finders }) {
             {t(`category.${record.category}`)}
           </Words>
         </View>
+        <Words kind="note" color="muted">
+          {naturalDay(dayOf(record.updatedAt), today)}
+        </Words>
         {Boolean(record.partNumber) && (
           <Words kind="note" numberOfLines={1} style={styles.partNumber}>
             {record.partNumber}
           </Words>
         )}
-        <Words kind="note" color="muted">
-          {naturalDay(dayOf(record.updatedAt), today)}
-        </Words>
       </View>
     </>
   );

@@ -33,10 +33,10 @@ export function MemoSearch() {
         autoCapitalize="none"
         spellCheck={false}
         enterKeyHint="search"
-        style={styles.pill}
+        style={[styles.input, hasQuery && styles.inputWithClearButton]}
         onChangeText={search}
       />
-      <View style={styles.lens}>
+      <View style={styles.searchIcon}>
         <Icon name="search" size={18} color="muted" />
       </View>
       {hasQuery && (
@@ -54,12 +54,13 @@ export function MemoSearch() {
 
 const useStyles = themedStyles((palette) => ({
   frame: { justifyContent: 'center', marginHorizontal: space.gutter, marginBottom: 2 },
-  pill: {
+  input: {
     minHeight: size.touch,
-    paddingHorizontal: 42,
+    paddingLeft: 42,
     borderColor: palette.hairline,
     borderRadius: corner.pill,
   },
-  lens: { position: 'absolute', left: 15, pointerEvents: 'none' },
+  inputWithClearButton: { paddingRight: size.touch },
+  searchIcon: { position: 'absolute', left: 15, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 }));

@@ -27,6 +27,7 @@ export const en = {
     yesterday: 'Yesterday',
     short: 'MMM D',
     withYear: 'MMM D, YYYY',
+    withWeekday: 'ddd, MMM D',
     full: 'ddd, MMM D, YYYY',
     month: 'MMMM YYYY',
     weekdays: 'S M T W T F S',

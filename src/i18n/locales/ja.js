@@ -28,6 +28,7 @@ export const ja = {
     yesterday: '昨日',
     short: 'M月D日',
     withYear: 'YYYY年M月D日',
+    withWeekday: 'M月D日(ddd)',
     full: 'YYYY年M月D日(ddd)',
     month: 'YYYY年M月',
     weekdays: '日 月 火 水 木 金 土',
