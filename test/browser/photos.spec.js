@@ -102,6 +102,12 @@ test('a caption of 501 characters gets a message and is kept as a draft', async 
   await expect(page.getByRole('alert')).toContainText('Caption is too long: 501');
 });
 
+test('a tile leaves its pressed state after a long press', async ({ app }) => {
+  await importOnFifth(app, 1);
+  await app.fingers.longPress(await centreOf(app.tiles.first()));
+  await expect(app.tiles.first()).toHaveCSS('opacity', '1');
+});
+
 test('selected photos are shared or deleted, and storage used goes down', async ({ app }) => {
   await importOnFifth(app, 2);
   const kilobytesUsed = async () => {

@@ -33,6 +33,11 @@ test('changing the date moves the photo to that day', async () => {
   expect(queryPhotoCount('2027-01-07')).toHaveTextContent('1');
 });
 
+test('a long press marks the tile as selected for screen readers', () => {
+  fireEvent(screen.getAllByTestId('photo-tile')[0], 'longPress');
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('1 of 2, Other');
+});
+
 test('Share passes the file to the share sheet', async () => {
   await openFirstPhoto();
   await pressButton('Share');

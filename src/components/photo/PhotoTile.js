@@ -28,8 +28,7 @@ export function PhotoTile({ photo, position, isSelecting, isSelected, onToggle, 
   return (
     <Tappable
       testID="photo-tile"
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-checked={isSelecting ? isSelected : undefined}
+      accessibilityState={{ selected: isSelected }}
       aria-label={name.filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'select', label: t('day.select') }]}
       onAccessibilityAction={onToggle}
