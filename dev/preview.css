@@ -19,6 +19,11 @@ body * {
   visibility: hidden;
 }
 
+/* dir="auto" implies unicode-bidi: plaintext, with which Chromium takes seconds to wrap 1 MB of text. */
+textarea {
+  unicode-bidi: normal;
+}
+
 .day-picker {
   box-sizing: border-box;
   max-width: 100%;

@@ -16,3 +16,11 @@ export function suppressFlingAfterDrag() {
   window.addEventListener('touchstart', (event) => (startTouch = event.touches[0]), { capture: true });
   window.addEventListener('touchmove', handleTouchMove, { capture: true, passive: false });
 }
+
+/**
+ * react-native-web sets dir="auto" on inputs, with which Chromium takes seconds to insert a 1 MB paste.
+ * preview.css has the matching rule for inputs that mount with such a text.
+ */
+export function disableAutoTextDirection() {
+  window.addEventListener('focusin', (event) => event.target.removeAttribute('dir'));
+}
