@@ -1,4 +1,4 @@
-import { compareText } from '../utils/sorted';
+import { bisect, compareText } from '../utils/sorted';
 
 export const MEMO_STATES = ['undecided', 'onHold', 'done'];
 export const MEMO_CATEGORIES = ['purchase', 'maintenance', 'setup', 'post', 'other'];
@@ -12,10 +12,11 @@ export const compareMemos = (a, b) =>
   compareText(b.updatedAt, a.updatedAt) ||
   compareText(a.id, b.id);
 
-export function countByState(memos) {
-  const counts = { undecided: 0, onHold: 0, done: 0 };
-  for (const memo of memos) counts[memo.state] += 1;
-  return counts;
+/** `sortedMemos` must be in compareMemos order: the state boundaries are found by binary search. */
+export function countByState(sortedMemos) {
+  const onHoldIndex = bisect(sortedMemos, (memo) => memo.state === 'undecided');
+  const doneIndex = bisect(sortedMemos, (memo) => memo.state !== 'done');
+  return { undecided: onHoldIndex, onHold: doneIndex - onHoldIndex, done: sortedMemos.length - doneIndex };
 }
 
 export const newMemo = (id, fields, now) => ({

@@ -1,4 +1,4 @@
-import { advanceMemo, compareMemos, duplicateMemo, reviseMemo } from '../../src/services/memo';
+import { advanceMemo, compareMemos, countByState, duplicateMemo, reviseMemo } from '../../src/services/memo';
 import { aMemo } from '../support/records';
 
 const NOW = '2027-01-15T12:00:00.000Z';
@@ -25,6 +25,14 @@ test('memos sort by state, then by newest update', () => {
     aMemo({ state: 'done', updatedAt: '2026-04-01T00:00:00.000Z' }),
   ];
   expect(expected.toReversed().sort(compareMemos)).toEqual(expected);
+});
+
+test.each([
+  [[], { undecided: 0, onHold: 0, done: 0 }],
+  [['undecided', 'undecided', 'done'], { undecided: 2, onHold: 0, done: 1 }],
+  [['onHold', 'done', 'done'], { undecided: 0, onHold: 1, done: 2 }],
+])('the states %j are counted as %j', (states, expectedCounts) => {
+  expect(countByState(states.map((state) => aMemo({ state })))).toEqual(expectedCounts);
 });
 
 test('a text edit does not update stateChangedAt', () => {

@@ -34,10 +34,28 @@ function AutosaveMark({ editor }) {
   );
 }
 
-function Editor({ editor }) {
+/** A separate component, because useMemoEditorActions re-renders its caller on every autosave. */
+function EditorActionBar({ editor }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { erase, duplicate } = useMemoEditorActions(editor);
+  return (
+    <ActionBar>
+      <IconButton
+        label={t('editor.delete')}
+        icon="trash-outline"
+        color="danger"
+        style={styles.deleteButton}
+        onPress={erase}
+      />
+      <Button label={t('editor.duplicate')} style={styles.wideButton} onPress={duplicate} />
+      <Button kind="primary" label={t('common.close')} style={styles.wideButton} onPress={goBack} />
+    </ActionBar>
+  );
+}
+
+function Editor({ editor }) {
+  const { t } = useTranslation();
   const [isInBody, setIsInBody] = useState(false);
   const areToolsOnKeyboard = useKeyboardState((keyboard) => keyboard.isVisible) && isInBody;
 
@@ -51,17 +69,7 @@ function Editor({ editor }) {
       <FormScroller>
         <EditorFields editor={editor} showsBodyTools={!areToolsOnKeyboard} onBodyFocus={setIsInBody} />
       </FormScroller>
-      <ActionBar>
-        <IconButton
-          label={t('editor.delete')}
-          icon="trash-outline"
-          color="danger"
-          style={styles.erase}
-          onPress={erase}
-        />
-        <Button label={t('editor.duplicate')} style={styles.wide} onPress={duplicate} />
-        <Button kind="primary" label={t('common.close')} style={styles.wide} onPress={goBack} />
-      </ActionBar>
+      <EditorActionBar editor={editor} />
       {areToolsOnKeyboard && <BodyToolsOnKeyboard editor={editor} />}
     </Screen>
   );
@@ -75,6 +83,6 @@ export function MemoEditorScreen({ id, newCategory }) {
 
 const useStyles = themedStyles((palette) => ({
   autosave: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.sm },
-  erase: { width: size.control, minHeight: size.control, borderWidth: 1, borderColor: palette.danger },
-  wide: { flexGrow: 1 },
+  deleteButton: { width: size.control, minHeight: size.control, borderWidth: 1, borderColor: palette.danger },
+  wideButton: { flexGrow: 1 },
 }));

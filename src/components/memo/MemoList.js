@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { memoHref } from '../../hooks/navigation';
@@ -14,6 +14,11 @@ import { MemoRow } from './MemoRow';
 
 // Left on, FlashList would scroll after a row that moves to its sorted place.
 const NO_ANCHORING = { disabled: true };
+
+// Pixels of rows rendered beyond the viewport. Until the results are scrolled, those rows would only
+// slow down startup and every search keystroke.
+const INITIAL_DRAW_DISTANCE = 20;
+const SCROLLED_DRAW_DISTANCE = 250;
 
 const idOf = (memo) => memo.id;
 
@@ -44,6 +49,8 @@ export function MemoList({ touchedId }) {
   const { finders } = filters;
   const actions = useRowActions();
   const list = useRef(null);
+  const [scrolledFilters, setScrolledFilters] = useState(null);
+  const hasScrolled = scrolledFilters === filters;
 
   useScrollToTop(list);
   useEffect(() => {
@@ -63,6 +70,10 @@ export function MemoList({ touchedId }) {
     [finders, touchedId, actions],
   );
 
+  function handleScroll({ nativeEvent }) {
+    if (nativeEvent.contentOffset.y > 0) setScrolledFilters(filters);
+  }
+
   function beginScroll() {
     memoList.fingerDown('scroll');
     Keyboard.dismiss();
@@ -78,6 +89,8 @@ export function MemoList({ touchedId }) {
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+        onScroll={handleScroll}
         onScrollBeginDrag={beginScroll}
         onScrollEndDrag={() => memoList.fingerUp('scroll')}
       />
