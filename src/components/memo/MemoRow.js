@@ -10,7 +10,7 @@ import { naturalDay } from '../../i18n/dates';
 import { stateAfter } from '../../services/memo';
 import { excerptOf } from '../../services/search';
 import { dayOf } from '../../utils/days';
-import { STATE_ICONS, corner, space } from '../../utils/theme';
+import { STATE_ICONS, corner, space, typeface } from '../../utils/theme';
 import { IconDisc } from '../common/IconDisc';
 import { Tappable } from '../common/Tappable';
 import { Words } from '../common/Words';
@@ -140,6 +140,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.pill,
     backgroundColor: palette.well,
   },
-  partNumber: { flexShrink: 1 },
+  partNumber: { flexShrink: 1, fontFamily: typeface.semibold, letterSpacing: 0.4 },
   stateButton: { minWidth: 78, alignItems: 'center', gap: 2, padding: space.sm },
 }));
