@@ -65,7 +65,7 @@ export function createAutosave({ id, initialForm, read, commit, afterDraft, isBl
       const stopListening = lifecycle.onBackground(save);
       return () => {
         stopListening();
-        save();
+        return save();
       };
     },
   };

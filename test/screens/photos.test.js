@@ -11,6 +11,11 @@ async function openFirstPhoto() {
   await pressElement(screen.getAllByTestId('photo-tile')[0]);
 }
 
+async function firePagerAction(actionName) {
+  fireEvent(screen.getByTestId('photo-frame'), 'accessibilityAction', { nativeEvent: { actionName } });
+  await flushUpdates();
+}
+
 beforeEach(async () => {
   phone = await renderWithMemos([], { pickedImages: [{ uri: 'first.heic' }, { uri: 'second.heic' }] });
   await pressElement(screen.getByRole('tab', { name: 'Calendar' }));
@@ -49,7 +54,14 @@ test.each([
   ['decrement', '1 of 2'],
 ])('on the first photo, the accessibility action "%s" shows photo %s', async (actionName, expectedTitle) => {
   await openFirstPhoto();
-  fireEvent(screen.getByTestId('photo-frame'), 'accessibilityAction', { nativeEvent: { actionName } });
-  await flushUpdates();
+  await firePagerAction(actionName);
   expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
+});
+
+test('a caption that fails to save on a page change is reported', async () => {
+  await openFirstPhoto();
+  phone.isStorageFull = true;
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Best lap');
+  await firePagerAction('increment');
+  expect(screen.getByTestId('toast')).toHaveTextContent('Not enough storage; caption not saved');
 });

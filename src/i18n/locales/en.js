@@ -116,6 +116,7 @@ export const en = {
     memoNotSaved: 'Not enough storage; memo not saved',
     memoNotDeleted: 'Could not write to storage; memo not deleted',
     photoNotSaved: 'Not enough storage; photo not saved',
+    captionNotSaved: 'Not enough storage; caption not saved',
     photoNotDeleted: 'Could not write to storage; photo not deleted',
     full: 'Not enough storage; your text is not saved yet. Free some space, then retry.',
     tooLarge: 'This text is too large to keep, even as a draft. Shorten it.',
