@@ -1,7 +1,7 @@
 const { memosTitled } = require('../support/records');
 const { test, expect } = require('./support');
 const { findAxeViolations, findClippedText, findSmallTargets, scaleText } = require('./support/pageAudits');
-const { tourScreens } = require('./support/screenTour');
+const { visitScreens } = require('./support/visitScreens');
 
 const LAYOUT_CASES = [
   { language: 'en', colorScheme: 'light', width: 390, height: 844, textScale: 1 },
@@ -21,7 +21,7 @@ for (const colorScheme of ['light', 'dark']) {
   }) => {
     await page.emulateMedia({ colorScheme });
     await page.addInitScript({ path: require.resolve('axe-core/axe.min.js') });
-    await tourScreens(app, 'en', async (screenName) => {
+    await visitScreens(app, 'en', async (screenName) => {
       expect.soft(await page.evaluate(findAxeViolations), screenName).toEqual([]);
     });
   });
@@ -29,7 +29,7 @@ for (const colorScheme of ['light', 'dark']) {
 
 test('every control is at least 44 px on a 320 px screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await tourScreens(app, 'en', async (screenName) => {
+  await visitScreens(app, 'en', async (screenName) => {
     expect.soft(await page.evaluate(findSmallTargets), screenName).toEqual([]);
   });
 });
@@ -41,7 +41,7 @@ for (const { language, colorScheme, width, height, textScale } of LAYOUT_CASES) 
     test.use({ locale: language, colorScheme, viewport: { width, height } });
 
     test('no text is clipped', async ({ app, page }) => {
-      await tourScreens(app, language, async (screenName) => {
+      await visitScreens(app, language, async (screenName) => {
         await page.evaluate(scaleText, textScale);
         await page.screenshot({ path: `test-results/screens/${caseName}/${screenName}.png` });
         await expect.soft.poll(() => page.evaluate(findClippedText), screenName).toEqual([]);

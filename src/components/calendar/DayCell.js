@@ -28,11 +28,11 @@ function Marker({ photos }) {
 export function DayCell({ day, photos, isToday }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const count = photos.length;
+  const photoCount = photos.length;
   const labelParts = [
     isToday && t('date.today'),
     formatDayWithWeekday(day),
-    count > 0 && t('photo.count', { count }),
+    photoCount > 0 && t('photo.count', { count: photoCount }),
   ];
   return (
     <Tappable
@@ -44,7 +44,7 @@ export function DayCell({ day, photos, isToday }) {
       <Words kind={isToday ? 'label' : 'detail'} color={isToday ? 'accent' : 'ink'}>
         {Number(day.slice(8))}
       </Words>
-      {count > 0 && <Marker photos={photos} />}
+      {photoCount > 0 && <Marker photos={photos} />}
     </Tappable>
   );
 }

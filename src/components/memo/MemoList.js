@@ -12,7 +12,7 @@ import { ADD_BUTTON_CLEARANCE } from '../common/AddButton';
 import { Placard } from '../common/Placard';
 import { MemoRow } from './MemoRow';
 
-// Left on, FlashList would scroll after a row that moves to its sorted place.
+// With maintainVisibleContentPosition enabled, FlashList would scroll to follow a re-sorted row.
 const NO_ANCHORING = { disabled: true };
 
 // Pixels of rows rendered beyond the viewport. Until the results are scrolled, those rows would only
@@ -20,7 +20,7 @@ const NO_ANCHORING = { disabled: true };
 const INITIAL_DRAW_DISTANCE = 20;
 const SCROLLED_DRAW_DISTANCE = 250;
 
-const idOf = (memo) => memo.id;
+const getMemoId = (memo) => memo.id;
 
 function useRowActions() {
   const { memos, swipes } = useStores();
@@ -48,21 +48,21 @@ export function MemoList({ touchedId }) {
   const { visible, filters, revealedId, hasMemos } = useVisibleMemos();
   const { finders } = filters;
   const actions = useRowActions();
-  const list = useRef(null);
+  const listRef = useRef(null);
   const [scrolledFilters, setScrolledFilters] = useState(null);
   const hasScrolled = scrolledFilters === filters;
 
-  useScrollToTop(list);
+  useScrollToTop(listRef);
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [filters]);
 
-  const scrollTo = useEffectEvent((id) => {
+  const scrollToMemo = useEffectEvent((id) => {
     const index = visible.findIndex((memo) => memo.id === id);
-    if (index >= 0) list.current.scrollToIndex({ index, animated: false });
+    if (index >= 0) listRef.current.scrollToIndex({ index, animated: false });
   });
   useEffect(() => {
-    if (revealedId) scrollTo(revealedId);
+    if (revealedId) scrollToMemo(revealedId);
   }, [revealedId]);
 
   const renderRow = useCallback(
@@ -74,7 +74,7 @@ export function MemoList({ touchedId }) {
     if (nativeEvent.contentOffset.y > 0) setScrolledFilters(filters);
   }
 
-  function beginScroll() {
+  function handleScrollBeginDrag() {
     memoList.fingerDown('scroll');
     Keyboard.dismiss();
   }
@@ -82,16 +82,16 @@ export function MemoList({ touchedId }) {
   return (
     <View style={styles.frame}>
       <FlashList
-        ref={list}
+        ref={listRef}
         data={visible}
         renderItem={renderRow}
-        keyExtractor={idOf}
+        keyExtractor={getMemoId}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
         onScroll={handleScroll}
-        onScrollBeginDrag={beginScroll}
+        onScrollBeginDrag={handleScrollBeginDrag}
         onScrollEndDrag={() => memoList.fingerUp('scroll')}
       />
       {visible.length === 0 && (

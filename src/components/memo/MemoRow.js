@@ -31,7 +31,7 @@ function Summary({ record, finders }) {
           {excerpt}
         </Words>
       )}
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         <View style={styles.category}>
           <Words kind="tag" color="muted">
             {t(`category.${record.category}`)}
@@ -127,7 +127,7 @@ const useStyles = themedStyles((palette) => ({
   },
   bar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 6 },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 200, minHeight: 76, paddingLeft: 18, paddingVertical: 7 },
-  facts: {
+  metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

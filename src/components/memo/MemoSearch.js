@@ -15,7 +15,7 @@ export function MemoSearch() {
   const { memoList } = useStores();
   const hasQuery = useStore(memoList, ({ query }) => query !== '');
   const input = useRef(null);
-  const search = (query) => memoList.setFilters({ query });
+  const setQuery = (query) => memoList.setFilters({ query });
 
   useEffect(() => {
     if (!hasQuery) input.current.clear();
@@ -34,7 +34,7 @@ export function MemoSearch() {
         spellCheck={false}
         enterKeyHint="search"
         style={[styles.input, hasQuery && styles.inputWithClearButton]}
-        onChangeText={search}
+        onChangeText={setQuery}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={18} color="muted" />
@@ -45,7 +45,7 @@ export function MemoSearch() {
           icon="close-circle"
           color="muted"
           style={styles.clear}
-          onPress={() => search('')}
+          onPress={() => setQuery('')}
         />
       )}
     </View>

@@ -17,9 +17,14 @@ export function PhotoTile({ photo, position, isSelecting, isSelected, onToggle, 
   const styles = useStyles();
   const uri = usePhotoUri(photo);
   const isMissing = uri === null;
-  const name = [isMissing && t('photo.missing'), position, t(`tag.${photo.tag}`), abbreviate(photo.caption)];
+  const labelParts = [
+    isMissing && t('photo.missing'),
+    position,
+    t(`tag.${photo.tag}`),
+    abbreviate(photo.caption),
+  ];
 
-  function press() {
+  function handlePress() {
     if (isSelecting) onToggle();
     else if (isMissing) onDelete();
     else router.navigate(`/photo/${photo.id}`);
@@ -29,15 +34,15 @@ export function PhotoTile({ photo, position, isSelecting, isSelected, onToggle, 
     <Tappable
       testID="photo-tile"
       accessibilityState={{ selected: isSelected }}
-      aria-label={name.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'select', label: t('day.select') }]}
       onAccessibilityAction={onToggle}
-      style={styles.tile}
-      onPress={press}
+      style={[styles.tile, isMissing ? styles.textTile : styles.imageTile]}
+      onPress={handlePress}
       onLongPress={onToggle}
     >
       {isMissing ? (
-        <Words kind="note" color="muted" adjustsFontSizeToFit style={styles.missing}>
+        <Words kind="note" color="muted" style={styles.missing}>
           {t('photo.missing')}
         </Words>
       ) : (
@@ -57,13 +62,15 @@ export function PhotoTile({ photo, position, isSelecting, isSelected, onToggle, 
 
 const useStyles = themedStyles((palette) => ({
   tile: {
-    aspectRatio: 1,
     margin: TILE_MARGIN,
     overflow: 'hidden',
     borderRadius: corner.tile,
     backgroundColor: palette.well,
   },
-  missing: { paddingHorizontal: space.xs, textAlign: 'center' },
+  imageTile: { aspectRatio: 1 },
+  // No aspectRatio, so that the tile grows with the system text size.
+  textTile: { flexGrow: 1, minHeight: 92 },
+  missing: { paddingVertical: space.xs, textAlign: 'center' },
   tag: { position: 'absolute', left: 6, bottom: 6 },
   selected: {
     alignItems: 'flex-end',
