@@ -4,7 +4,7 @@ import { clearFileSystem, createFile } from '../support/fileSystem';
 import { nativeModules } from '../support/nativeModules';
 
 const COMPLETE_JPEG = [0xff, 0xd8, 0x00, 0xff, 0xd9];
-const TRUNCATED_JPEG = [0xff, 0xd8, 0x00];
+const TRUNCATED_JPEG = [0xff, 0xd8, 0xff, 0x00];
 const FILE_URI = 'photos/id.jpg';
 
 const bitmap = { saveAsync: jest.fn(), release: jest.fn() };

@@ -24,6 +24,11 @@ test('every record and setting is loaded', () => {
   }).toMatchObject(fixture.expected);
 });
 
+test('every stored memo can be deleted, which requires the same bucket hash', async () => {
+  for (const { id } of fixture.expected.memos) await stores.memos.erase(id);
+  expect(await stores.device.storage.memos.getAll()).toEqual([]);
+});
+
 test('no value is reported as corrupt', () => {
   expect(stores.device.storage.getDamaged()).toEqual([]);
 });
