@@ -37,7 +37,7 @@ async function checkWritable(phone) {
   if (phone.isStorageFull) throw new Error('Write rejected: isStorageFull is true');
 }
 
-export function createKeyValueStore(phone) {
+function createKeyValueStore(phone) {
   return {
     async getAllKeys() {
       if (phone.isReadFailing) throw new Error('Read rejected: isReadFailing is true');
@@ -92,7 +92,7 @@ export function createFakeDevice(phone) {
   }
 
   return {
-    storage: createStorage(createKeyValueStore(phone)),
+    storage: openStorage(phone),
     photoFiles: createPhotoFiles(phone),
     picker: createPicker(phone),
     newId() {
